@@ -1,0 +1,28 @@
+import type { Article } from '@/types/model';
+
+export interface TextSpan {
+    text: string;
+    isItalic: boolean;
+}
+
+export interface BodyBlock {
+    isHeading: boolean;
+    spans: TextSpan[];
+}
+
+const HEADING_PREFIX = '## ';
+
+/** Loads the article bodies. The dynamic import keeps them out of start-up. */
+export async function loadArticles(): Promise<readonly Article[]> {
+    const { default: articles } = await import('@/content/articles.json');
+    return articles as Article[];
+}
+
+/** Parses the Markdown subset of docs/articles.md: second-level headings, paragraphs and italics. */
+export function parseArticleBody(body: string): BodyBlock[] {
+    return body.split('\n\n').map((block) => {
+        const isHeading = block.startsWith(HEADING_PREFIX);
+        const segments = block.slice(isHeading ? HEADING_PREFIX.length : 0).split('*');
+        return { isHeading, spans: segments.map((text, index) => ({ text, isItalic: index % 2 === 1 })) };
+    });
+}
