@@ -1,0 +1,25 @@
+import { buildCurrentSchedule } from '@/core/schedule';
+import { getLocalDate } from '@/core/time/zonedTime';
+import type { Services } from '@/services/types';
+import { PROFILE_KEY } from '../persistence/profile';
+import { parseProfile } from '../persistence/profileFormat';
+import { selectActivePlace } from '../state';
+import { applyAlertPlan, buildAlertPlan, withQueueLock } from './deviceQueue';
+
+/** The background task. It only adds and replaces alerts, never writes the profile, and reads no location. */
+export function extendAlertQueue(services: Services): Promise<void> {
+    return withQueueLock(async () => {
+        const parsed = parseProfile(await services.storage.getItem(PROFILE_KEY));
+        if (parsed.status !== 'valid') {
+            return;
+        }
+        const place = selectActivePlace(parsed.profile);
+        if (!place || (await services.alertScheduler.permission.getState()) !== 'granted') {
+            return;
+        }
+        const { settings } = parsed.profile;
+        const today = getLocalDate(services.clock.getNow(), place.timeZone);
+        const plan = buildAlertPlan(services, buildCurrentSchedule(place, today, settings.fastingRules), settings);
+        await applyAlertPlan(services, plan, { cancelsObsolete: false, trustsPendingList: true });
+    });
+}
