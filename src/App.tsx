@@ -1,0 +1,83 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
+import { Literata_400Regular_Italic } from '@expo-google-fonts/literata/400Regular_Italic';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import RootNavigator from '@/routes/RootNavigator';
+import FaultScreen from '@/screens/FaultScreen/FaultScreen';
+import type { Services } from '@/services/types';
+import { createAppStore } from '@/store/appStore';
+import { AppStoreContext, LocaleContext, useAppState, useAppStore, useDerivedLocale } from '@/store/hooks';
+import { browseDate } from '@/store/scheduleActions';
+import { handleAppOpen, startApp } from '@/store/startApp';
+
+interface AppProps {
+    services: Services;
+}
+
+const FONTS = {
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Literata_400Regular,
+    Literata_400Regular_Italic,
+    ...Ionicons.font,
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+function CrashFallback({ resetErrorBoundary }: FallbackProps) {
+    return <FaultScreen fault='crash' onRetry={resetErrorBoundary} />;
+}
+
+function AppContent() {
+    const store = useAppStore();
+    const locale = useDerivedLocale();
+    const loadStatus = useAppState((state) => state.loadStatus);
+    const [areFontsLoaded, fontError] = useFonts(FONTS);
+    const isStarting = loadStatus === 'loading' || (!areFontsLoaded && !fontError);
+
+    useEffect(() => {
+        if (!isStarting) {
+            SplashScreen.hide();
+        }
+    }, [isStarting]);
+
+    if (isStarting) {
+        return null;
+    }
+    return (
+        <LocaleContext value={locale}>
+            <ErrorBoundary FallbackComponent={CrashFallback} onReset={() => browseDate(store, null)}>
+                {loadStatus === 'ready' ? (
+                    <RootNavigator />
+                ) : (
+                    <FaultScreen fault={loadStatus} onRetry={() => handleAppOpen(store)} />
+                )}
+            </ErrorBoundary>
+        </LocaleContext>
+    );
+}
+
+export default function App({ services }: AppProps) {
+    const [store] = useState(() => createAppStore(services));
+
+    useEffect(() => startApp(store), [store]);
+
+    return (
+        <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <StatusBar style='light' />
+                <AppStoreContext value={store}>
+                    <AppContent />
+                </AppStoreContext>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}

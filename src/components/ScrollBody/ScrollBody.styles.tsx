@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { tokens } from '@/tokens';
+
+export const styles = StyleSheet.create({
+    content: { flexGrow: 1, gap: tokens.space.base, padding: tokens.space.base },
+});

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import AppText from '@/components/AppText/AppText';
+import Button from '@/components/Button/Button';
+import Card from '@/components/Card/Card';
+import Pill from '@/components/Pill/Pill';
+import UpdateLocationButton from '@/components/UpdateLocationButton/UpdateLocationButton';
+import WrapRow from '@/components/WrapRow/WrapRow';
+import ZoneRow from '@/components/ZoneRow/ZoneRow';
+import { formatCoordinates, formatPlaceName } from '@/i18n/placeText';
+import { useAppStore, useLocale } from '@/store/hooks';
+import { checkTravel } from '@/store/locationActions';
+import { activatePlace, deletePlace } from '@/store/profileActions';
+import type { Place } from '@/types/model';
+import { styles } from './PlacesScreen.styles';
+import RenameForm from './RenameForm';
+
+interface PlaceCardProps {
+    place: Place;
+}
+
+export default function PlaceCard({ place }: PlaceCardProps) {
+    const locale = useLocale();
+    const { t } = locale;
+    const store = useAppStore();
+    const [pendingAction, setPendingAction] = useState<'rename' | 'delete' | null>(null);
+    const name = formatPlaceName(locale, place);
+    const cancelAction = () => setPendingAction(null);
+    const [isDeleteBlocked, setIsDeleteBlocked] = useState(false);
+
+    const requestDeletion = () => (place.active ? setIsDeleteBlocked(true) : setPendingAction('delete'));
+
+    const handleActivate = () => {
+        setIsDeleteBlocked(false);
+        activatePlace(store, place.id);
+        void checkTravel(store);
+    };
+
+    return (
+        <Card role='group' aria-label={name} style={[styles.card, place.active && styles.activeCard]}>
+            <View style={styles.block}>
+                <WrapRow style={styles.titleRow}>
+                    <AppText variant='heading'>{name}</AppText>
+                    {place.active && <Pill hasDot label={t('places.active')} />}
+                </WrapRow>
+                <AppText
+                    variant='caption'
+                    color='secondary'>{`${t(`places.mode.${place.mode}`)} · ${formatCoordinates(locale, place)}`}</AppText>
+            </View>
+            <ZoneRow timeZone={place.timeZone} placeId={place.id} />
+            <View style={styles.block}>
+                {pendingAction === 'rename' && (
+                    <RenameForm placeId={place.id} initialName={name} onClose={cancelAction} />
+                )}
+                {pendingAction === 'delete' && (
+                    <>
+                        <AppText role='alert' aria-live='polite'>
+                            {t('places.confirmDelete', { name })}
+                        </AppText>
+                        <WrapRow>
+                            <Button
+                                variant='primary'
+                                label={t('places.delete')}
+                                onPress={() => deletePlace(store, place.id)}
+                            />
+                            <Button variant='inset' label={t('action.cancel')} onPress={cancelAction} />
+                        </WrapRow>
+                    </>
+                )}
+                {pendingAction === null && (
+                    <WrapRow>
+                        {!place.active && (
+                            <Button variant='primary' label={t('places.activate')} onPress={handleActivate} />
+                        )}
+                        <Button variant='inset' label={t('places.rename')} onPress={() => setPendingAction('rename')} />
+                        <Button variant='inset' label={t('places.delete')} onPress={requestDeletion} />
+                        {place.mode === 'gps' && <UpdateLocationButton variant='inset' />}
+                    </WrapRow>
+                )}
+                {isDeleteBlocked && place.active && (
+                    <AppText variant='caption' role='alert' aria-live='polite'>
+                        {t('places.deleteBlocked')}
+                    </AppText>
+                )}
+            </View>
+        </Card>
+    );
+}

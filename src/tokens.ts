@@ -1,0 +1,25 @@
+export const tokens = {
+    color: {
+        page: '#1E1E1E',
+        inset: '#252525',
+        card: '#363636',
+        text: '#E0E0E0',
+        secondary: '#A8A8A8',
+        disabled: '#6B6B6B',
+        accent: '#FF4500',
+        accentText: '#FF7A45',
+        accentWash: 'rgba(255, 69, 0, 0.3)',
+        onAccent: '#121212',
+    },
+    radius: { card: 15, pill: 20, input: 7, circle: 999 },
+    space: { tiny: 2, small: 5, base: 10, large: 15, section: 20 },
+    size: { touchTarget: 44, header: 55, tabBar: 70, icon: 24, contentMaxWidth: 640 },
+    font: {
+        regular: 'Inter_400Regular',
+        bold: 'Inter_600SemiBold',
+        reading: 'Literata_400Regular',
+        readingItalic: 'Literata_400Regular_Italic',
+    },
+    fontSize: { display: 28, title: 21, heading: 17, body: 15, caption: 13, tabLabel: 12 },
+    fadeDurationMs: 200,
+} as const;
