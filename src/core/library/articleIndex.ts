@@ -49,10 +49,12 @@ export function searchArticles(query: string): ArticleSummary[] {
     return searchIndex.filter((entry) => matchesQuery(entry.text)).map((entry) => entry.summary);
 }
 
-/** Lists the month and tithi of each event that links to `articleId` and is fixed by them. */
+/** Lists the month and tithi of each event that links to `articleId` and is fixed by them. A disappearance is last. */
 export function listLunarDates(articleId: string): LunarDate[] {
-    return FESTIVALS.filter((festival) => festival.articleId === articleId).flatMap((festival) => {
-        const rule = parseFestivalRule(festival.rule);
-        return 'month' in rule ? { kind: festival.kind, month: rule.month, tithi: rule.tithi } : [];
-    });
+    return FESTIVALS.filter((festival) => festival.articleId === articleId)
+        .sort((first, second) => Number(first.kind === 'disappearance') - Number(second.kind === 'disappearance'))
+        .flatMap((festival) => {
+            const rule = parseFestivalRule(festival.rule);
+            return 'month' in rule ? { kind: festival.kind, month: rule.month, tithi: rule.tithi } : [];
+        });
 }

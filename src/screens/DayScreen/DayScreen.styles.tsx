@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
         alignSelf: 'flex-start',
         gap: tokens.space.small,
         minHeight: tokens.size.header,
-        paddingHorizontal: tokens.space.small,
+        padding: tokens.space.small,
     },
     dateSelector: { paddingBottom: tokens.space.base },
     dateRow: { flexDirection: 'row', alignItems: 'center' },
