@@ -44,6 +44,7 @@ module.exports = defineConfig([
     expoConfig,
     prettierConfig,
     { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+    { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },
     {
         files: ['src/**'],
         rules: {
