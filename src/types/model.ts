@@ -68,6 +68,8 @@ export interface Festival extends Titled {
     rule: string;
     articleId: string;
     defaultFast: FastType;
+    /** The life of the person whom a festival with its own article commemorates. */
+    personArticleId?: string;
 }
 
 export const ARTICLE_CATEGORIES = ['ekadashi', 'festival', 'acharya'] as const;

@@ -53,6 +53,7 @@ async function tourTabs(page, language, inspect) {
     await getButton(page, t('action.back')).click();
     await getButton(page, t('library.search')).click();
     await getField(page, t('library.search')).fill('thakura');
+    await expect(getButton(page, /Bhaktivinoda|Бхактивинода/)).toBeVisible();
     await inspect('library-search');
     await openTab(page, t('tab.Settings'));
     await inspect('settings');

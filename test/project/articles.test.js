@@ -28,10 +28,9 @@ test('every event links to an article', () => {
     expect(FESTIVALS.filter(({ articleId }) => !articles.some(({ id }) => id === articleId))).toEqual([]);
 });
 
-test('every article is linked from an event, except the life whose day opens Gaura Purnima', () => {
-    expect(listIdsWhere(({ id }) => !FESTIVALS.some(({ articleId }) => articleId === id))).toEqual([
-        'chaitanya-mahaprabhu',
-    ]);
+test('every article is linked from an event', () => {
+    const linkedIds = FESTIVALS.flatMap(({ articleId, personArticleId }) => [articleId, personArticleId]);
+    expect(listIdsWhere(({ id }) => !linkedIds.includes(id))).toEqual([]);
 });
 
 test('both languages have the same number of sections', () => {

@@ -58,3 +58,9 @@ export function listLunarDates(articleId: string): LunarDate[] {
             return 'month' in rule ? { kind: festival.kind, month: rule.month, tithi: rule.tithi } : [];
         });
 }
+
+/** Finds the life of the person whom the festival article `articleId` commemorates. */
+export function findPersonArticle(articleId: string): ArticleSummary | undefined {
+    const personArticleId = FESTIVALS.find((festival) => festival.articleId === articleId)?.personArticleId;
+    return SUMMARIES.find(({ id }) => id === personArticleId);
+}

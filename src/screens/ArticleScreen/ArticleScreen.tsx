@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import AppText from '@/components/AppText/AppText';
+import Card from '@/components/Card/Card';
+import ListRow from '@/components/ListRow/ListRow';
 import Pill from '@/components/Pill/Pill';
 import Screen from '@/components/Screen/Screen';
 import ScreenHeader from '@/components/ScreenHeader/ScreenHeader';
 import ScrollBody from '@/components/ScrollBody/ScrollBody';
 import TabStrip from '@/components/TabStrip/TabStrip';
 import WrapRow from '@/components/WrapRow/WrapRow';
-import { getArticleSummary, listLunarDates } from '@/core/library/articleIndex';
+import { findPersonArticle, getArticleSummary, listLunarDates } from '@/core/library/articleIndex';
 import { formatLunarDate, formatLunarDateParts } from '@/i18n/calendarText';
 import { createLocale, getTitle } from '@/i18n/locale';
 import type { RootScreenProps } from '@/routes/types';
@@ -16,11 +18,12 @@ import { styles } from './ArticleScreen.styles';
 
 const LANGUAGES = ['ru', 'en'] as const;
 
-export default function ArticleScreen({ route }: RootScreenProps<'Article'>) {
+export default function ArticleScreen({ route, navigation }: RootScreenProps<'Article'>) {
     const appLocale = useLocale();
     const [language, setLanguage] = useState(appLocale.language);
     const locale = createLocale({ ...appLocale, language });
     const article = getArticleSummary(route.params.articleId);
+    const personArticle = findPersonArticle(article.id);
     const dateLabels = listLunarDates(article.id).flatMap((lunarDate) =>
         lunarDate.kind === 'ekadashi' ? formatLunarDateParts(locale, lunarDate) : formatLunarDate(locale, lunarDate),
     );
@@ -49,6 +52,15 @@ export default function ArticleScreen({ route }: RootScreenProps<'Article'>) {
                     ))}
                 </WrapRow>
                 <ArticleBody articleId={article.id} language={language} />
+                {personArticle && (
+                    <Card>
+                        <ListRow
+                            icon='book-outline'
+                            title={getTitle(personArticle, language)}
+                            onPress={() => navigation.push('Article', { articleId: personArticle.id })}
+                        />
+                    </Card>
+                )}
             </ScrollBody>
         </Screen>
     );
