@@ -15,8 +15,8 @@ export function createBrowserPhone(): Phone {
     const launchState = { isInForeground: true, isSettingsOpen: false, openPrompt: null };
     const phone = createPhone(AsyncStorage, { ...browserState, ...savedState, ...launchState });
 
-    phone.subscribe((state) => {
-        const entries = Object.entries(state).filter(([key, value]) => value !== browserState[key]);
+    addEventListener('pagehide', () => {
+        const entries = Object.entries(phone.getState()).filter(([key, value]) => value !== browserState[key]);
         localStorage.setItem(PHONE_KEY, JSON.stringify(Object.fromEntries(entries)));
     });
     appStateLifecycle.subscribe((isInForeground) => phone.setState({ isInForeground }));

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { tokens } from '@/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -10,6 +11,6 @@ export interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the label. */
-export default function Icon({ name, size = tokens.size.icon, color = 'secondary' }: IconProps) {
+export default memo(function Icon({ name, size = tokens.size.icon, color = 'secondary' }: IconProps) {
     return <Ionicons name={name} size={size} color={tokens.color[color]} aria-hidden />;
-}
+});

@@ -1,5 +1,3 @@
-import type { Article } from '@/types/model';
-
 export interface TextSpan {
     text: string;
     isItalic: boolean;
@@ -11,12 +9,6 @@ export interface BodyBlock {
 }
 
 const HEADING_PREFIX = '## ';
-
-/** Loads the article bodies. The dynamic import keeps them out of start-up. */
-export async function loadArticles(): Promise<readonly Article[]> {
-    const { default: articles } = await import('@/content/articles.json');
-    return articles as Article[];
-}
 
 /** Parses the Markdown subset of docs/articles.md: second-level headings, paragraphs and italics. */
 export function parseArticleBody(body: string): BodyBlock[] {

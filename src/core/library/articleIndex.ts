@@ -14,7 +14,10 @@ const SUMMARIES = summaryRecords as readonly ArticleSummary[];
 
 const HONORIFIC_PATTERN = /^(sri|srila|srimati|шри|шрила|шримати) /;
 
-let searchIndex: { summary: ArticleSummary; text: string }[] | undefined;
+const SEARCH_INDEX = SUMMARIES.map((summary) => ({
+    summary,
+    text: foldSearchText(`${summary.titleEn} ${summary.titleRu}`),
+}));
 
 export function getArticleSummary(articleId: string): ArticleSummary {
     const summary = SUMMARIES.find(({ id }) => id === articleId);
@@ -41,12 +44,8 @@ export function listArticles(
 
 /** Matches titles of all categories in either language. */
 export function searchArticles(query: string): ArticleSummary[] {
-    searchIndex ??= SUMMARIES.map((summary) => ({
-        summary,
-        text: foldSearchText(`${summary.titleEn} ${summary.titleRu}`),
-    }));
     const matchesQuery = createTextMatcher(query);
-    return searchIndex.filter((entry) => matchesQuery(entry.text)).map((entry) => entry.summary);
+    return SEARCH_INDEX.filter((entry) => matchesQuery(entry.text)).map((entry) => entry.summary);
 }
 
 /** Lists the month and tithi of each event that links to `articleId` and is fixed by them. A disappearance is last. */

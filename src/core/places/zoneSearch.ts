@@ -8,16 +8,14 @@ const OFFSET_PATTERN = /^(?:utc|gmt)?([+-]?)(\d{1,2})(?:[.,](5|75)|[:.,]?(00|30|
 
 interface IndexEntry {
     zone: ZoneRecord;
-    names: string[];
+    /** The folded names of the zone, each enclosed in "|". */
     text: string;
 }
 
-let searchIndex: IndexEntry[] | undefined;
-
-function buildIndexEntry(zone: ZoneRecord): IndexEntry {
-    const names = [zone.id, zone.cityEn, zone.cityRu, ...zone.aliases, ...zone.keywords.split(',')].map(foldSearchText);
-    return { zone, names, text: names.join(' ') };
-}
+const SEARCH_INDEX = ZONES.map((zone): IndexEntry => {
+    const names = [zone.id, zone.cityEn, zone.cityRu, ...zone.aliases, ...zone.keywords.split(', ')];
+    return { zone, text: foldSearchText(`|${names.join('|')}|`) };
+});
 
 /** Parses "+3", "UTC−5", "GMT+5:30" or "5,5" into milliseconds. */
 function parseOffset(query: string): number | null {
@@ -39,14 +37,13 @@ function searchByOffset(offset: number, now: Instant): ZoneRecord[] {
     );
 }
 
+/** A whole name ranks above the start of a name, and that above any other match. */
 function searchByName(query: string): ZoneRecord[] {
     const foldedQuery = foldSearchText(query);
     const matchesQuery = createTextMatcher(query);
-    const computeRank = ({ names }: IndexEntry) =>
-        Number(names.includes(foldedQuery)) + Number(names.some((name) => name.startsWith(foldedQuery)));
-    searchIndex ??= ZONES.map(buildIndexEntry);
-    return searchIndex
-        .filter((entry) => matchesQuery(entry.text))
+    const computeRank = ({ text }: IndexEntry) =>
+        Number(text.includes(`|${foldedQuery}|`)) + Number(text.includes(`|${foldedQuery}`));
+    return SEARCH_INDEX.filter((entry) => matchesQuery(entry.text))
         .sort((first, second) => computeRank(second) - computeRank(first))
         .map((entry) => entry.zone);
 }

@@ -17,8 +17,6 @@ import { styles } from './CalendarScreen.styles';
 
 interface CalendarRowProps {
     day: ScheduleDay;
-    /** Set on the first row of a month. */
-    sectionTitle?: string;
     isToday: boolean;
     /** Whether an ekadashi row also shows its parana, because the next date is not listed. */
     showsNextParana: boolean;
@@ -34,12 +32,7 @@ function formatCaption(locale: Locale, { tithi, sankranti, undecidedRule }: Cale
     return parts.filter(Boolean).join(' · ');
 }
 
-export default memo(function CalendarRow({
-    day: { date, calendar },
-    sectionTitle,
-    isToday,
-    showsNextParana,
-}: CalendarRowProps) {
+export default memo(function CalendarRow({ day: { date, calendar }, isToday, showsNextParana }: CalendarRowProps) {
     const locale = useLocale();
     const store = useAppStore();
     const navigation = useNavigation();
@@ -52,38 +45,31 @@ export default memo(function CalendarRow({
     };
 
     return (
-        <>
-            {sectionTitle !== undefined && (
-                <AppText variant='caption' color='secondary' role='heading' style={styles.sectionTitle}>
-                    {sectionTitle}
+        <Touchable onPress={openDay} style={styles.row}>
+            <View style={styles.date}>
+                <AppText variant='caption' color='secondary'>
+                    {capitalizeText(formatShortWeekday(locale, date))}
                 </AppText>
-            )}
-            <Touchable onPress={openDay} style={styles.row}>
-                <View style={styles.date}>
-                    <AppText variant='caption' color='secondary'>
-                        {capitalizeText(formatShortWeekday(locale, date))}
+                <AppText variant='title' color={isToday ? 'accentText' : 'text'} isNumeric>
+                    {getDateParts(date).day}
+                </AppText>
+            </View>
+            <View style={styles.details}>
+                {events.map((festival) => (
+                    <AppText key={festival.id} variant='strong'>
+                        {getTitle(festival, locale.language)}
                     </AppText>
-                    <AppText variant='title' color={isToday ? 'accentText' : 'text'} isNumeric>
-                        {getDateParts(date).day}
-                    </AppText>
-                </View>
-                <View style={styles.details}>
-                    {events.map((festival) => (
-                        <AppText key={festival.id} variant='strong'>
-                            {getTitle(festival, locale.language)}
-                        </AppText>
-                    ))}
-                    <AppText variant='caption' color='secondary'>
-                        {calendar ? formatCaption(locale, calendar) : locale.t('calendar.noSunrise')}
-                    </AppText>
-                    {fastLabels.map((label) => (
-                        <Pill key={label} label={label} />
-                    ))}
-                    {showsNextParana && calendar?.ekadashi && (
-                        <Pill label={formatDatedParana(locale, calendar.ekadashi.parana)} />
-                    )}
-                </View>
-            </Touchable>
-        </>
+                ))}
+                <AppText variant='caption' color='secondary'>
+                    {calendar ? formatCaption(locale, calendar) : locale.t('calendar.noSunrise')}
+                </AppText>
+                {fastLabels.map((label) => (
+                    <Pill key={label} label={label} />
+                ))}
+                {showsNextParana && calendar?.ekadashi && (
+                    <Pill label={formatDatedParana(locale, calendar.ekadashi.parana)} />
+                )}
+            </View>
+        </Touchable>
     );
 });

@@ -1,11 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import RoundButton from '@/components/RoundButton/RoundButton';
 import Screen from '@/components/Screen/Screen';
 import ScreenHeader from '@/components/ScreenHeader/ScreenHeader';
 import TextField from '@/components/TextField/TextField';
 import { useLocale } from '@/store/hooks';
+import { loadArticles } from '@/store/useArticles';
 import ArticleList from './ArticleList';
 import CategoryTabs from './CategoryTabs';
 import { styles } from './LibraryScreen.styles';
@@ -16,6 +17,11 @@ export default function LibraryScreen() {
     const [query, setQuery] = useState<string | null>(null);
     const isSearchOpen = query !== null;
     const deferredQuery = useDeferredValue(query?.trim() ?? '');
+
+    useEffect(() => {
+        // A preload only: the Article screen repeats the load and reports a failure.
+        loadArticles().catch(() => undefined);
+    }, []);
 
     useFocusEffect(
         useCallback(() => {

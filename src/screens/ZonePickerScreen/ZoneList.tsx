@@ -43,7 +43,9 @@ export default memo(function ZoneList({ query, selectedZone, onSelect }: ZoneLis
             renderItem={({ item }) => <ZoneOption zone={item} isSelected={isSelected(item)} onSelect={onSelect} />}
             ListEmptyComponent={<EmptyState icon='search-outline' message={t('zone.noMatch')} />}
             initialNumToRender={14}
-            windowSize={3}
+            windowSize={2}
+            // Keys by position reuse the mounted rows when a keystroke replaces the results.
+            keyExtractor={(_, index) => String(index)}
             keyboardShouldPersistTaps='handled'
         />
     );
