@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import App from '@/App';
 import { appStateLifecycle } from '@/services/appStateLifecycle';
@@ -11,6 +12,9 @@ import { expoLocator } from '@/services/expoLocator';
 import { expoNetwork } from '@/services/expoNetwork';
 import type { Services } from '@/services/types';
 import { extendAlertQueue } from '@/store/alerts/extendAlertQueue';
+
+// App hides the splash screen once the profile and the fonts have loaded or failed.
+void preventAutoHideAsync();
 
 const services: Services = {
     alertScheduler: createExpoAlertScheduler(),

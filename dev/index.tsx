@@ -19,6 +19,7 @@ function Simulator() {
     const hasPanel = useWindowDimensions().width >= PANEL_MIN_WINDOW_WIDTH;
     return (
         <div className={hasPanel ? 'simulator with-panel' : 'simulator'}>
+            <link rel='icon' href='data:,' />
             <main className='phone'>
                 <App key={launchCount} services={phone.services} />
                 <SystemOverlay phone={phone} />

@@ -1,7 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
-import { Literata_400Regular_Italic } from '@expo-google-fonts/literata/400Regular_Italic';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -17,20 +13,19 @@ import { createAppStore } from '@/store/appStore';
 import { AppStoreContext, LocaleContext, useAppState, useAppStore, useDerivedLocale } from '@/store/hooks';
 import { browseDate } from '@/store/scheduleActions';
 import { handleAppOpen, startApp } from '@/store/startApp';
+import { tokens } from '@/tokens';
 
 interface AppProps {
     services: Services;
 }
 
 const FONTS = {
-    Inter_400Regular,
-    Inter_600SemiBold,
-    Literata_400Regular,
-    Literata_400Regular_Italic,
+    [tokens.font.regular]: require('../assets/fonts/Inter_400Regular.ttf'),
+    [tokens.font.bold]: require('../assets/fonts/Inter_600SemiBold.ttf'),
+    [tokens.font.reading]: require('../assets/fonts/Literata_400Regular.ttf'),
+    [tokens.font.readingItalic]: require('../assets/fonts/Literata_400Regular_Italic.ttf'),
     ...Ionicons.font,
 };
-
-void SplashScreen.preventAutoHideAsync();
 
 function CrashFallback({ resetErrorBoundary }: FallbackProps) {
     return <FaultScreen fault='crash' onRetry={resetErrorBoundary} />;

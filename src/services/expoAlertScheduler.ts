@@ -78,7 +78,11 @@ export function createExpoAlertScheduler(): AlertScheduler {
 
         async listPending() {
             const requests = await Notifications.getAllScheduledNotificationsAsync();
-            return requests.map(convertRequest).sort((first, second) => first.fireAt - second.fireAt);
+            // A notification from presentNow has no payload.
+            return requests
+                .filter(({ content }) => content.data?.fireAt)
+                .map(convertRequest)
+                .sort((first, second) => first.fireAt - second.fireAt);
         },
 
         async presentNow(text) {

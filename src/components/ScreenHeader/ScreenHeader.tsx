@@ -14,6 +14,9 @@ interface ScreenHeaderProps {
     children?: ReactNode;
 }
 
+/** The header does not scroll, so at a larger scale it would leave little room above the keyboard. */
+const MAX_TITLE_SCALE = 1.5;
+
 export default function ScreenHeader({ title, hasBackButton, children }: ScreenHeaderProps) {
     const { t } = useLocale();
     const navigation = useNavigation();
@@ -29,7 +32,11 @@ export default function ScreenHeader({ title, hasBackButton, children }: ScreenH
             )}
             <WrapRow style={styles.content}>
                 {title !== undefined && (
-                    <AppText variant='title' role='heading' style={styles.title}>
+                    <AppText
+                        variant='title'
+                        role='heading'
+                        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                        style={styles.title}>
                         {title}
                     </AppText>
                 )}

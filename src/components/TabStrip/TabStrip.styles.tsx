@@ -4,7 +4,6 @@ import { tokens } from '@/tokens';
 export const styles = StyleSheet.create({
     strip: { flexDirection: 'row', flexWrap: 'wrap' },
     tab: {
-        flexGrow: 1,
         alignItems: 'center',
         minWidth: 64,
         paddingHorizontal: tokens.space.base,
@@ -13,5 +12,6 @@ export const styles = StyleSheet.create({
         borderBottomWidth: 2,
         borderBottomColor: 'transparent',
     },
+    stretchedTab: { flexGrow: 1 },
     selectedTab: { backgroundColor: tokens.color.card, borderBottomColor: tokens.color.accent },
 });

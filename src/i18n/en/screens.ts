@@ -79,7 +79,8 @@ export default {
         untilHint: 'The phone holds at most 60 alerts. Each opening extends the queue.',
         empty: 'No alerts are scheduled',
         unconfirmed: 'The phone has not confirmed any alerts',
-        emptyHint: 'With these switches there is nothing to announce here in the next 30 days.',
+        emptyHint:
+            'With these switches there is nothing to announce here in the next 30 days. Open the app again within that time.',
         failed_one: '{{count}} alert could not be scheduled',
         failed_other: '{{count}} alerts could not be scheduled',
         syncFailed: 'Alerts could not be updated',

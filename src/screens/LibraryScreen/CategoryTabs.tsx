@@ -15,6 +15,7 @@ export default memo(function CategoryTabs() {
     const renderTabBar = ({ state, navigation }: BottomTabBarProps) => (
         <View style={styles.tabBar}>
             <TabStrip
+                isStretched
                 label={t('tab.Library')}
                 options={ARTICLE_CATEGORIES}
                 selected={ARTICLE_CATEGORIES[state.index]!}
