@@ -17,7 +17,8 @@ import { activatePlace, addPlace, renamePlace, updatePlace } from './profileActi
 import { isSameObserver } from './scheduleActions';
 import { selectActivePlace } from './state';
 
-export const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
+/** A first GPS fix without a network, as after a flight, can take about this long. */
+export const POSITION_TIMEOUT_MS = 30 * SECOND_MS;
 const MAX_POSITION_AGE_MS = 15 * MINUTE_MS;
 
 export type LocationFailure = 'denied' | 'unavailable';

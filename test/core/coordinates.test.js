@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseCoordinate, parseCoordinatePair } from '@/core/places/coordinates';
 import { validatePlaceForm } from '@/core/places/placeForm';
 import { createDegreesArbitrary, SEEDED } from '../support/arbitraries';
@@ -43,6 +43,8 @@ test.each([
     ['59,9,4', 'ambiguous'],
     ['55, 75', 'ambiguous'],
     ['55.5°30′', 'ambiguous'],
+    ['55°.75', 'ambiguous'],
+    [`55°45'21s`, 'ambiguous'],
     ['Moscow', 'notANumber'],
     ['1e1', 'notANumber'],
     ['0x10', 'notANumber'],
@@ -85,9 +87,12 @@ test.each([
     expect(parseCoordinatePair(text)).toEqual({ latitude, longitude });
 });
 
-test.each(['55,75', '55, 75', '5 5', '59,9,4', '55° 45.5', '55° 75.5', '95.5, 37.6'])('"%s" is not a pair', (text) => {
-    expect(parseCoordinatePair(text)).toBeNull();
-});
+test.each(['55,75', '55, 75', '5 5', '59,9,4', '55° 45.5', '55° 75.5', '95.5, 37.6', 'N55 45.123', '55.75 – 37.62'])(
+    '"%s" is not a pair',
+    (text) => {
+        expect(parseCoordinatePair(text)).toBeNull();
+    },
+);
 
 test('the form reports one error for each invalid field', () => {
     expect(validatePlaceForm({ name: ' ', latitude: '91', longitude: '' })).toEqual({

@@ -31,8 +31,9 @@ const LABEL = '([a-zа-я][a-zа-я. ]*)?';
 const PARTS_PATTERN = new RegExp(`^${LABEL}([+-])? ?([\\d.,°'" ]+)${LABEL}$`);
 
 // Only the last component of an angle may have a fraction.
-const DECIMAL = '(\\d+(?:[.,]\\d*)?|[.,]\\d+)';
+const DECIMAL = '(\\d+(?:[.,]\\d*)?)';
 const ANGLE_PATTERNS = [
+    /^([.,]\d+) ?°?$/,
     new RegExp(`^${DECIMAL} ?°?$`),
     new RegExp(`^(\\d+) ?° ?${DECIMAL} ?'?$`),
     new RegExp(`^(\\d+) ?° ?(\\d+) ?' ?${DECIMAL} ?"?$`),
@@ -97,6 +98,10 @@ export function parseCoordinate(input: string, axis: Axis, maxDecimals = MAX_DEC
     if (!parts) {
         return { error: text === '' ? 'empty' : 'notANumber' };
     }
+    if (/' ?[\d.,]+ ?[sсc]$/.test(text)) {
+        // After unmarked seconds, this letter can be either their unit or a hemisphere.
+        return { error: 'ambiguous' };
+    }
     const [, prefix, signText, angleText = '', suffix] = parts;
     const labels = [prefix, suffix].filter((label) => label !== undefined);
     const angle = parseAngle(angleText.trim(), maxDecimals);
@@ -112,9 +117,12 @@ export function parseCoordinate(input: string, axis: Axis, maxDecimals = MAX_DEC
         : { value: roundCoordinate(sign.value * angle.value) };
 }
 
-/** A bare integer is rejected, because "55, 75" could as well be one number with a decimal comma. */
 function parsePairMember(text: string, axis: Axis): number | undefined {
-    return /\d[.,]\d|[°a-zа-я]/.test(text) ? parseCoordinate(text, axis, Infinity).value : undefined;
+    // "55, 75" could be one decimal number, and "N55 45.1" degrees with minutes.
+    const isInteger = !/\d[.,]\d|°/.test(text);
+    // In "55.75 - 37.62" the dash could be a separator or a sign.
+    const hasDetachedSign = text.includes('- ');
+    return isInteger || hasDetachedSign ? undefined : parseCoordinate(text, axis, Infinity).value;
 }
 
 /** Parses "latitude, longitude" as copied from a map. Returns null unless `input` has exactly one reading. */

@@ -1,7 +1,7 @@
 import type { Coordinates, Instant, Place } from '@/types/model';
 import { getLocalDate } from '../time/zonedTime';
 import { computeDistanceKm } from './geometry';
-import { resolveZone } from './zoneLookup';
+import { haveEqualOffsets, resolveZone } from './zoneLookup';
 
 const TRAVEL_THRESHOLD_KM = 25;
 
@@ -32,7 +32,7 @@ export function applyPositionReading(place: Place, reading: PositionReading, isU
     const hasTravelled = computeDistanceKm(place, position) > TRAVEL_THRESHOLD_KM;
     const hasZoneChanged = detectedTimeZone !== (place.detectedTimeZone ?? place.timeZone);
     // A zone corrected by the user outlasts travel only while the device's own zone confirms it.
-    const keepsZone = !hasZoneChanged && (!hasTravelled || place.timeZone === deviceZone);
+    const keepsZone = !hasZoneChanged && (!hasTravelled || haveEqualOffsets(place.timeZone, deviceZone, now));
     const timeZone = keepsZone ? place.timeZone : detectedTimeZone;
     const { latitude, longitude } = hasTravelled || hasZoneChanged || isUserRequest ? position : place;
     return {

@@ -10,7 +10,7 @@ const SAMPLE_BEARINGS = Array.from({ length: 24 }, (_, index) => index * 15);
 const OFFSET_SAMPLE_DAYS = Array.from({ length: 27 }, (_, index) => index * 14);
 
 /** True when the two zones have equal UTC offsets throughout the year after `now`, sampled every 14 days. */
-function haveEqualOffsets(firstZone: string, secondZone: string, now: Instant): boolean {
+export function haveEqualOffsets(firstZone: string, secondZone: string, now: Instant): boolean {
     return (
         firstZone === secondZone ||
         OFFSET_SAMPLE_DAYS.every((dayCount) => {
