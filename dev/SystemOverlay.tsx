@@ -21,7 +21,7 @@ export default function SystemOverlay({ phone }: PhoneProps) {
                             phone.setState({
                                 deliveredAlerts: [],
                                 isInForeground: true,
-                                tappedDate: alert.date ?? null,
+                                tappedDate: 'date' in alert ? alert.date : null,
                             })
                         }>
                         <b>{alert.title}</b>

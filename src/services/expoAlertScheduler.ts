@@ -24,9 +24,14 @@ function buildContent({ title, body }: AlertText, channel: AlertChannel): Notifi
     };
 }
 
-function convertRequest({ identifier, content }: Notifications.NotificationRequest): PlannedAlert {
-    const { fireAt, type, date } = content.data as AlertPayload;
-    return { id: identifier, fireAt, type, date, title: content.title ?? '', body: content.body ?? '' };
+/** Skips notifications from `presentNow`, which have no payload. */
+function convertRequests(requests: Notifications.NotificationRequest[]): PlannedAlert[] {
+    return requests
+        .filter(({ content }) => content.data?.fireAt)
+        .map(({ identifier, content }) => {
+            const { fireAt, type, date } = content.data as AlertPayload;
+            return { id: identifier, fireAt, type, date, title: content.title ?? '', body: content.body ?? '' };
+        });
 }
 
 export function createExpoAlertScheduler(): AlertScheduler {
@@ -78,11 +83,13 @@ export function createExpoAlertScheduler(): AlertScheduler {
 
         async listPending() {
             const requests = await Notifications.getAllScheduledNotificationsAsync();
-            // A notification from presentNow has no payload.
-            return requests
-                .filter(({ content }) => content.data?.fireAt)
-                .map(convertRequest)
-                .sort((first, second) => first.fireAt - second.fireAt);
+            return convertRequests(requests).sort((first, second) => first.fireAt - second.fireAt);
+        },
+
+        async dismissDelivered(shouldDismiss) {
+            const notifications = await Notifications.getPresentedNotificationsAsync();
+            const alerts = convertRequests(notifications.map(({ request }) => request)).filter(shouldDismiss);
+            await Promise.all(alerts.map(({ id }) => Notifications.dismissNotificationAsync(id)));
         },
 
         async presentNow(text) {

@@ -77,6 +77,8 @@ export interface AlertScheduler {
     cancelAll(): Promise<void>;
     /** Sorted by `fireAt`. */
     listPending(): Promise<PlannedAlert[]>;
+    /** Removes delivered alerts from the tray. Android shows no new notification while an app has about 50 there. */
+    dismissDelivered(shouldDismiss: (alert: PlannedAlert) => boolean): Promise<void>;
     /** Shows a notification at once on the sandhya channel, without using a queue slot. */
     presentNow(text: AlertText): Promise<void>;
     /** Reports the date of each tapped alert, including the one that launched the app. */

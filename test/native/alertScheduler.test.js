@@ -176,6 +176,16 @@ describe('the queue on the Expo adapter', () => {
         },
     );
 
+    test('a synchronization clears expired alerts from the tray and keeps the one that names the parana', async () => {
+        const { store } = await launchWithQueue();
+        jest.setSystemTime(Date.parse('2027-02-16T22:00:00+03:00'));
+        deliverDueRequests();
+        await syncAlerts(store);
+        const ids = system.delivered.map(({ identifier }) => identifier);
+        expect(ids).toContain('2027-02-17-festival-eve');
+        expect(ids.filter((id) => !id.includes('festival'))).toEqual([]);
+    });
+
     test('a launch after a force-stop arms every listed alert again, including an imminent one', async () => {
         const { phone, firstAlert } = await launchWithQueue();
         system.armedIds.clear();

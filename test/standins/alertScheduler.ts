@@ -47,6 +47,12 @@ export function createAlertScheduler(phone: PhoneStore, clock: Clock): AlertSche
         cancel: async (id) => phone.setState({ pendingAlerts: readQueue().filter((alert) => alert.id !== id) }),
         cancelAll: async () => phone.setState({ pendingAlerts: [] }),
         listPending: async () => readQueue(),
+        async dismissDelivered(shouldDismiss) {
+            const { deliveredAlerts } = phone.getState();
+            phone.setState({
+                deliveredAlerts: deliveredAlerts.filter((alert) => !('id' in alert && shouldDismiss(alert))),
+            });
+        },
         presentNow: async (text) => phone.setState({ deliveredAlerts: [...phone.getState().deliveredAlerts, text] }),
 
         subscribeToTaps(listener) {

@@ -104,6 +104,11 @@ export async function setNotificationChannelAsync(id, channel) {
     }
 }
 
+export async function dismissNotificationAsync(identifier) {
+    system.delivered = system.delivered.filter((request) => request.identifier !== identifier);
+}
+
+export const getPresentedNotificationsAsync = async () => system.delivered.map((request) => ({ request }));
 export const getNotificationChannelsAsync = async () => [...system.channels.values()];
 export const getLastNotificationResponse = () => system.lastResponse;
 

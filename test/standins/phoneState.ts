@@ -21,7 +21,8 @@ export interface PhoneState extends DevicePreferences, Record<PermissionKey, Per
     schedulerMode: 'working' | 'failing';
     mutedChannels: AlertChannel[];
     pendingAlerts: PlannedAlert[];
-    deliveredAlerts: (AlertText & Partial<PlannedAlert>)[];
+    /** The notification tray. */
+    deliveredAlerts: (PlannedAlert | AlertText)[];
     /** The date of a tapped alert that the app has not handled yet. */
     tappedDate: LocalDate | null;
 }

@@ -7,11 +7,11 @@ import { ALERTS_KEY } from '@/store/persistence/records';
 import { activatePlace, updateSettings } from '@/store/profileActions';
 import { browseDate } from '@/store/scheduleActions';
 import { handleAppOpen, startApp } from '@/store/startApp';
-import { MOSCOW, NEW_YORK } from '../support/places';
+import { MOSCOW, NEW_YORK, VRINDAVAN } from '../support/places';
 import { flushPromises, launchStore, setUpPhone } from '../support/storeHarness';
 
 const buildExpectedPlan = (store) =>
-    buildAlertPlan(store.services, store.getState().schedule, store.getState().settings);
+    buildAlertPlan(store.services, store.getState().schedule, store.getState().settings, []);
 
 /** Runs `beforeSchedule(alert)` ahead of each scheduling call; it may delay or reject the call. */
 function interceptSchedule(phone, beforeSchedule) {
@@ -46,6 +46,52 @@ test.each([
     await flushPromises();
     expect(phone.getState().pendingAlerts).not.toEqual(previousAlerts);
     expect(phone.getState().pendingAlerts).toEqual(buildExpectedPlan(store));
+});
+
+describe('a move from Moscow to Vrindavan between their noons', () => {
+    async function launchBeforeMove() {
+        const phone = setUpPhone({ now: '2027-02-16T07:30:00Z', places: [MOSCOW, VRINDAVAN] });
+        return { phone, store: await launchStore(phone) };
+    }
+
+    test('delivers the eve alert once', async () => {
+        const { phone, store } = await launchBeforeMove();
+        activatePlace(store, 'place-1');
+        for (let syncCount = 0; syncCount < 5; syncCount++) {
+            await jest.advanceTimersByTimeAsync(45_000);
+            await syncAlerts(store);
+        }
+        expect(phone.getState().deliveredAlerts).toMatchObject([{ title: 'Tomorrow: Bhaimi Ekadashi' }]);
+    });
+
+    test('does not empty the queue first', async () => {
+        const { phone, store } = await launchBeforeMove();
+        const queueLengths = [];
+        phone.subscribe(({ pendingAlerts }) => queueLengths.push(pendingAlerts.length));
+        activatePlace(store, 'place-1');
+        await flushPromises();
+        expect(queueLengths.at(-1)).toBe(60);
+        expect(Math.min(...queueLengths)).toBeGreaterThan(50);
+    });
+
+    test('leaves no alert at a Moscow time when scheduling fails', async () => {
+        const { phone, store } = await launchBeforeMove();
+        phone.setState({ schedulerMode: 'failing' });
+        activatePlace(store, 'place-1');
+        await flushPromises();
+        expect(phone.getState().pendingAlerts).toEqual([]);
+    });
+});
+
+test('a scheduling call that never settles does not block later runs', async () => {
+    const phone = setUpPhone();
+    interceptSchedule(phone, jest.fn().mockReturnValueOnce(new Promise(() => {})));
+    const store = createAppStore(phone.services);
+    handleAppOpen(store);
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(store.getState().queueStatus.hasSyncError).toBe(true);
+    await syncAlerts(store);
+    expect(phone.getState().pendingAlerts).toHaveLength(60);
 });
 
 test('one rejected alert does not stop the rest', async () => {

@@ -1,9 +1,10 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildSchedule } from '@/core/schedule';
 import { DAY_MS, MINUTE_MS } from '@/core/time/instant';
 import { getEpochDay } from '@/core/time/localDate';
 import { getClockNoon } from '@/core/time/zonedTime';
 import { handleAppOpen } from '@/store/startApp';
+import { subscribeToField } from '../standins/phoneState';
 import { SEEDED } from '../support/arbitraries';
 import { MOSCOW, MURMANSK, NEW_YORK } from '../support/places';
 import { launchStore, setUpPhone } from '../support/storeHarness';
@@ -46,6 +47,8 @@ function listExpectedDeliveries(place, end) {
 describe.each([MOSCOW, NEW_YORK, MURMANSK])('a year in $name, opened at gaps of up to 7 days', (place) => {
     test('every due alert is delivered once, at its instant, and no other', async () => {
         const phone = setUpPhone({ now: YEAR_START, places: [place] });
+        const deliveredAlerts = new Set();
+        subscribeToField(phone, 'deliveredAlerts', (alerts) => alerts.forEach((alert) => deliveredAlerts.add(alert)));
         let store = await launchStore(phone);
         for (const { gapMs, isColdStart } of OPENINGS) {
             jest.advanceTimersByTime(gapMs);
@@ -55,7 +58,7 @@ describe.each([MOSCOW, NEW_YORK, MURMANSK])('a year in $name, opened at gaps of 
                 await handleAppOpen(store);
             }
         }
-        const deliveries = phone.getState().deliveredAlerts.map(({ fireAt, type }) => `${fireAt} ${type}`);
+        const deliveries = [...deliveredAlerts].map(({ fireAt, type }) => `${fireAt} ${type}`);
         expect(Date.now() - Date.parse(YEAR_START)).toBeGreaterThan(365 * DAY_MS);
         expect(deliveries.sort()).toEqual(listExpectedDeliveries(place, Date.now()).sort());
     });

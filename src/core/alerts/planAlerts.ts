@@ -2,6 +2,7 @@ import type { AlertType, Instant, LocalDate, Settings } from '@/types/model';
 import { listEvents, type CalendarDay } from '../calendar/calendarDay';
 import { getBrahmaMuhurta, listSandhyaWindows, type SandhyaWindow } from '../sandhya';
 import type { CurrentSchedule, ScheduleDay } from '../schedule';
+import { MINUTE_MS, truncateToSecond } from '../time/instant';
 import { getEpochDay } from '../time/localDate';
 import { getClockNoon } from '../time/zonedTime';
 
@@ -9,7 +10,7 @@ import { getClockNoon } from '../time/zonedTime';
 export const MAX_QUEUED_ALERTS = 60;
 
 /** This many alerts at the end of the queue ask the user to open the app. */
-export const FINAL_ALERT_COUNT = 4;
+const FINAL_ALERT_COUNT = 4;
 
 interface TriggerBase {
     /** The same across plans, so that scheduling an alert again replaces it. */
@@ -79,16 +80,32 @@ function listFestivalTriggers(day: ScheduleDay, timeZone: string): AlertTrigger[
     return triggers;
 }
 
-/** Plans the next alerts after `now`, in firing order. */
+/** After a move east, 12:00 can be over before the queued eve alert has fired. That alert then fires shortly. */
+function postponeMissedEve(
+    trigger: AlertTrigger,
+    pending: PlannedAlert[],
+    today: LocalDate,
+    now: Instant,
+): AlertTrigger {
+    const isOverdue = trigger.type === 'festivalEve' && trigger.fireAt <= now && trigger.date > today;
+    const queuedAlert = isOverdue && pending.find(({ id }) => id === trigger.id);
+    return queuedAlert
+        ? { ...trigger, fireAt: Math.min(queuedAlert.fireAt, truncateToSecond(now) + MINUTE_MS) }
+        : trigger;
+}
+
+/** Plans the next alerts after `now`, in firing order. `pending` is the queue that the plan will replace. */
 export function planAlerts(
     schedule: CurrentSchedule,
     settings: Settings,
     formatAlert: AlertFormatter,
     now: Instant,
+    pending: PlannedAlert[] = [],
 ): PlannedAlert[] {
     const { timeZone } = schedule.observer;
     const triggers = [schedule.yesterday, ...schedule.days]
         .flatMap((day) => [...listFestivalTriggers(day, timeZone), ...listSandhyaTriggers(day, settings)])
+        .map((trigger) => postponeMissedEve(trigger, pending, schedule.today, now))
         .filter((trigger) => trigger.fireAt > now && settings[SETTING_BY_TYPE[trigger.type]])
         .sort((first, second) => first.fireAt - second.fireAt)
         .slice(0, MAX_QUEUED_ALERTS);

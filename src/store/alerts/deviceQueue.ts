@@ -1,4 +1,6 @@
 import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
+import { isAlertExpired } from '@/core/alerts/isAlertExpired';
 import { planAlerts, type PlannedAlert } from '@/core/alerts/planAlerts';
 import type { CurrentSchedule } from '@/core/schedule';
 import { MINUTE_MS, SECOND_MS } from '@/core/time/instant';
@@ -15,8 +17,17 @@ const DELIVERY_GRACE_MS = MINUTE_MS;
 /** Android deletes the pending alert when its replacement arrives after the fire time. */
 const IMMINENT_MS = 10 * SECOND_MS;
 
-/** The device has one queue, and the background task can share a process with the foreground app. */
-export const withQueueLock = pLimit(1);
+const RUN_TIMEOUT_MS = 30 * SECOND_MS;
+
+const runExclusively = pLimit(1);
+
+/**
+ * Serializes runs, because the background task can share a process with the foreground app.
+ * The timeout releases the lock if a native call never settles.
+ */
+export function runWithQueueLock<Result>(run: () => Promise<Result>): Promise<Result> {
+    return runExclusively(() => pTimeout(run(), { milliseconds: RUN_TIMEOUT_MS }));
+}
 
 interface ApplyOptions {
     /** Whether to cancel pending alerts that are not in the plan. */
@@ -27,14 +38,19 @@ interface ApplyOptions {
     isSuperseded?: () => boolean;
 }
 
-export function buildAlertPlan(services: Services, schedule: CurrentSchedule, settings: Settings): PlannedAlert[] {
+export function buildAlertPlan(
+    services: Services,
+    schedule: CurrentSchedule,
+    settings: Settings,
+    pending: PlannedAlert[],
+): PlannedAlert[] {
     const device = services.device.getPreferences();
     const locale = createLocale({
         language: selectLanguage({ settings, device }),
         uses24HourClock: device.uses24HourClock,
         timeZone: schedule.observer.timeZone,
     });
-    return planAlerts(schedule, settings, createAlertFormatter(locale), services.clock.getNow());
+    return planAlerts(schedule, settings, createAlertFormatter(locale), services.clock.getNow(), pending);
 }
 
 function includesAlert(alerts: PlannedAlert[], { id, fireAt }: PlannedAlert): boolean {
@@ -44,7 +60,7 @@ function includesAlert(alerts: PlannedAlert[], { id, fireAt }: PlannedAlert): bo
 function listObsoleteAlerts({ clock }: Services, pending: PlannedAlert[], plan: PlannedAlert[]): PlannedAlert[] {
     const now = clock.getNow();
     const awaitsDelivery = ({ fireAt }: PlannedAlert) => fireAt <= now && now - fireAt < DELIVERY_GRACE_MS;
-    return pending.filter((alert) => !includesAlert(plan, alert) && !awaitsDelivery(alert));
+    return pending.filter((alert) => !plan.some(({ id }) => id === alert.id) && !awaitsDelivery(alert));
 }
 
 /** Derives the status and the stored records from the device's own list. */
@@ -62,16 +78,19 @@ async function verifyQueue(services: Services, plan: PlannedAlert[], rejected: P
 }
 
 /**
- * Schedules every alert of `plan` again, replacing by id, so that the queue is never empty in between.
+ * Plans the alerts and schedules every one again, replacing by id, so that the queue is never empty in between.
  * Returns null if the run was superseded. The caller holds the queue lock.
  */
 export async function applyAlertPlan(
     services: Services,
-    plan: PlannedAlert[],
+    schedule: CurrentSchedule,
+    settings: Settings,
     options: ApplyOptions,
 ): Promise<QueueStatus | null> {
     const { alertScheduler, clock } = services;
-    const pending = await alertScheduler.listPending();
+    // Scheduling goes ahead without the list; verifyQueue then reports the failure.
+    const pending = await alertScheduler.listPending().catch(() => []);
+    const plan = buildAlertPlan(services, schedule, settings, pending);
     if (options.cancelsObsolete) {
         // verifyQueue reports any alert that remains.
         await Promise.allSettled(
@@ -92,5 +111,10 @@ export async function applyAlertPlan(
             await alertScheduler.schedule(alert).catch(() => rejected.push(alert));
         }
     }
+    // A rejected addition can leave the same id queued with the previous place's time.
+    const staleIds = rejected.filter((alert) => additions.includes(alert)).map(({ id }) => id);
+    await Promise.allSettled(options.cancelsObsolete ? staleIds.map((id) => alertScheduler.cancel(id)) : []);
+    // Housekeeping only: the next run repeats it.
+    await alertScheduler.dismissDelivered((alert) => isAlertExpired(alert, clock.getNow())).catch(() => undefined);
     return verifyQueue(services, plan, rejected);
 }

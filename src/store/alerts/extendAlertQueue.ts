@@ -4,11 +4,11 @@ import type { Services } from '@/services/types';
 import { PROFILE_KEY } from '../persistence/profile';
 import { parseProfile } from '../persistence/profileFormat';
 import { selectActivePlace } from '../state';
-import { applyAlertPlan, buildAlertPlan, withQueueLock } from './deviceQueue';
+import { applyAlertPlan, runWithQueueLock } from './deviceQueue';
 
 /** The background task. It only adds and replaces alerts, never writes the profile, and reads no location. */
 export function extendAlertQueue(services: Services): Promise<void> {
-    return withQueueLock(async () => {
+    return runWithQueueLock(async () => {
         const parsed = parseProfile(await services.storage.getItem(PROFILE_KEY));
         if (parsed.status !== 'valid') {
             return;
@@ -19,7 +19,7 @@ export function extendAlertQueue(services: Services): Promise<void> {
         }
         const { settings } = parsed.profile;
         const today = getLocalDate(services.clock.getNow(), place.timeZone);
-        const plan = buildAlertPlan(services, buildCurrentSchedule(place, today, settings.fastingRules), settings);
-        await applyAlertPlan(services, plan, { cancelsObsolete: false, trustsPendingList: true });
+        const schedule = buildCurrentSchedule(place, today, settings.fastingRules);
+        await applyAlertPlan(services, schedule, settings, { cancelsObsolete: false, trustsPendingList: true });
     });
 }

@@ -3,7 +3,7 @@ import type { AlertChannel } from '@/services/types';
 import type { AppStore } from '../appStore';
 import { saveAlertRecords } from '../persistence/records';
 import { selectLanguage, type QueueStatus } from '../state';
-import { applyAlertPlan, buildAlertPlan, withQueueLock } from './deviceQueue';
+import { applyAlertPlan, runWithQueueLock } from './deviceQueue';
 
 const EMPTY_QUEUE: QueueStatus = { queueUntil: null, failedCount: 0, hasSyncError: false };
 
@@ -16,7 +16,7 @@ export function configureChannels(store: AppStore): Promise<void> {
 }
 
 async function listMutedChannelsInUse(store: AppStore): Promise<AlertChannel[]> {
-    const channels = await store.services.alertScheduler.listMutedChannels();
+    const channels = await store.services.alertScheduler.listMutedChannels().catch(() => []);
     const { remindBefore, remindAt, festivalEve, festivalBrahma } = store.getState().settings;
     return channels.filter((channel) =>
         channel === 'sandhya' ? remindBefore || remindAt : festivalEve || festivalBrahma,
@@ -38,7 +38,7 @@ async function replaceQueue(store: AppStore, isSuperseded: () => boolean): Promi
     if (!schedule) {
         return null;
     }
-    return applyAlertPlan(services, buildAlertPlan(services, schedule, settings), {
+    return applyAlertPlan(services, schedule, settings, {
         cancelsObsolete: true,
         trustsPendingList: queueStatus !== null,
         isSuperseded,
@@ -49,7 +49,7 @@ async function replaceQueue(store: AppStore, isSuperseded: () => boolean): Promi
 export function syncAlerts(store: AppStore): Promise<void> {
     return store.runAlertSync(async (isSuperseded) => {
         try {
-            const queueStatus = await withQueueLock(() => replaceQueue(store, isSuperseded));
+            const queueStatus = await runWithQueueLock(() => replaceQueue(store, isSuperseded));
             if (queueStatus) {
                 store.setState({ queueStatus });
             }
