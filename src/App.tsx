@@ -36,7 +36,8 @@ function AppContent() {
     const locale = useDerivedLocale();
     const loadStatus = useAppState((state) => state.loadStatus);
     const [areFontsLoaded, fontError] = useFonts(FONTS);
-    const isStarting = loadStatus === 'loading' || (!areFontsLoaded && !fontError);
+    const isSchedulePending = useAppState((state) => state.places.length > 0 && state.schedule === null);
+    const isStarting = loadStatus === 'loading' || isSchedulePending || (!areFontsLoaded && !fontError);
 
     useEffect(() => {
         if (!isStarting) {

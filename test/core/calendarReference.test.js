@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildSchedule } from '@/core/schedule';
 import { compareReferenceFile, listReferenceFiles } from '../../scripts/lib/calendarComparison';
 import { anyDate, createObserverArbitrary, SEEDED } from '../support/arbitraries';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { planAlerts } from '@/core/alerts/planAlerts';
 import { DEFAULT_SETTINGS } from '@/core/defaultSettings';
 import { buildCurrentSchedule } from '@/core/schedule';

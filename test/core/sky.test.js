@@ -1,5 +1,5 @@
 import * as Astronomy from 'astronomy-engine';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { computeEphemerisSample, createEphemeris } from '@/core/astronomy/ephemeris';
 import { buildSchedule } from '@/core/schedule';
 import { HOUR_MS } from '@/core/time/instant';

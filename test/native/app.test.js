@@ -122,6 +122,12 @@ describe('the screens', () => {
         expect(screen.queryAllByText(/Battery savers/)).toHaveLength(isAndroid ? 1 : 0);
     });
 
+    test('a switch has the label property that the native view reads', async () => {
+        await renderApp(<App services={setUpPhone().services} />);
+        await pressText('Settings');
+        expect(screen.getByLabelText('24 min before')).toHaveProp('accessibilityLabel', '24 min before');
+    });
+
     test('coordinate fields use a keyboard with a minus key', async () => {
         await renderApp(<App services={setUpPhone({ places: [] }).services} />);
         await pressText('Enter manually');

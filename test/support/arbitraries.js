@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { listZoneCandidates } from '@/core/places/zoneLookup';
 
 export const SEEDED = { seed: 1486, numRuns: 60 };

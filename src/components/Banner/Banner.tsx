@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import AppText from '../AppText/AppText';
 import WrapRow from '../WrapRow/WrapRow';
 import { styles } from './Banner.styles';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface BannerProps {
     title?: string;
@@ -16,13 +17,10 @@ interface BannerProps {
 }
 
 export default function Banner({ title, lines = [], variant = 'accent', isAlert, children }: BannerProps) {
+    useAnnouncement(isAlert && title);
     return (
         <View style={[styles.banner, styles[variant]]}>
-            <View
-                accessible
-                role={isAlert ? 'alert' : undefined}
-                aria-live={isAlert ? 'polite' : undefined}
-                style={styles.text}>
+            <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
                 {title !== undefined && (
                     <AppText variant={variant === 'accent' ? 'heading' : 'strong'}>{title}</AppText>
                 )}

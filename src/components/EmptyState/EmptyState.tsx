@@ -4,6 +4,7 @@ import { tokens } from '@/tokens';
 import AppText from '../AppText/AppText';
 import Icon, { type IconName } from '../Icon/Icon';
 import { styles } from './EmptyState.styles';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface EmptyStateProps {
     icon: IconName | 'spinner';
@@ -14,6 +15,7 @@ interface EmptyStateProps {
 }
 
 export default function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+    useAnnouncement(title ?? message);
     return (
         <View style={styles.container}>
             {icon === 'spinner' ? (
@@ -26,7 +28,7 @@ export default function EmptyState({ icon, title, message, children }: EmptyStat
                     {title}
                 </AppText>
             )}
-            <AppText color='secondary' aria-live='polite' style={styles.text}>
+            <AppText color='secondary' style={styles.text}>
                 {message}
             </AppText>
             {children}

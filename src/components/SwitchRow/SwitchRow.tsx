@@ -24,7 +24,7 @@ export default function SwitchRow({ label, value, onChange }: SwitchRowProps) {
             <AppText aria-hidden style={styles.label}>
                 {label}
             </AppText>
-            <Switch aria-label={label} value={value} onValueChange={onChange} {...SWITCH_COLORS} />
+            <Switch accessibilityLabel={label} value={value} onValueChange={onChange} {...SWITCH_COLORS} />
         </Touchable>
     );
 }

@@ -4,6 +4,7 @@ import { tokens } from '@/tokens';
 import AppText from '../AppText/AppText';
 import Icon from '../Icon/Icon';
 import { styles } from './TextField.styles';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
     ref?: Ref<TextInput>;
@@ -16,6 +17,7 @@ interface TextFieldProps extends TextInputProps {
 
 export default function TextField({ label, hint, error, isSearch, ...inputProps }: TextFieldProps) {
     const note = error ?? hint;
+    useAnnouncement(error);
     return (
         <View style={styles.field}>
             {!isSearch && (
@@ -42,8 +44,7 @@ export default function TextField({ label, hint, error, isSearch, ...inputProps 
                 <AppText
                     variant='caption'
                     color={error ? 'accentText' : 'secondary'}
-                    role={error ? 'alert' : undefined}
-                    aria-live='polite'>
+                    role={error ? 'alert' : undefined}>
                     {note}
                 </AppText>
             )}

@@ -3,6 +3,7 @@ import { useAppStore, useLocale } from '@/store/hooks';
 import { updateLocation } from '@/store/locationActions';
 import AppText from '../AppText/AppText';
 import Button from '../Button/Button';
+import { useAnnouncement } from '../useAnnouncement';
 
 interface UpdateLocationButtonProps {
     variant: 'secondary' | 'inset';
@@ -19,12 +20,14 @@ export default function UpdateLocationButton({ variant }: UpdateLocationButtonPr
     const store = useAppStore();
     const [status, setStatus] = useState<'idle' | 'locating' | keyof typeof OUTCOME_KEYS>('idle');
     const isLocating = status === 'locating';
+    const outcome = status !== 'idle' && !isLocating && t(OUTCOME_KEYS[status]);
 
     const handlePress = async () => {
         setStatus('locating');
         setStatus((await updateLocation(store)) ?? 'updated');
     };
 
+    useAnnouncement(outcome);
     return (
         <>
             <Button
@@ -33,9 +36,9 @@ export default function UpdateLocationButton({ variant }: UpdateLocationButtonPr
                 disabled={isLocating}
                 onPress={handlePress}
             />
-            {status !== 'idle' && !isLocating && (
-                <AppText variant='caption' role='alert' aria-live='polite'>
-                    {t(OUTCOME_KEYS[status])}
+            {outcome && (
+                <AppText variant='caption' role='alert'>
+                    {outcome}
                 </AppText>
             )}
             {status === 'denied' && (

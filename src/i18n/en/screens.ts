@@ -28,7 +28,7 @@ export default {
         noSunset: 'No sunset on this date',
         polarNight: 'Polar night',
         polarNightReason:
-            'The calendar and Brahma-muhurta are counted from sunrise, so they cannot be computed here. This date has no alerts.',
+            'The calendar and Brahma-muhurta are counted from sunrise, so they cannot be computed here. This date has no alerts. For them to resume, open the app in the last month of the polar night.',
         polarDay: 'Polar day',
         polarDayReason: 'The calendar and Brahma-muhurta are counted from sunrise, so they cannot be computed here.',
     },

@@ -8,6 +8,7 @@ import { formatLongDate } from '@/i18n/dateText';
 import { formatZone } from '@/i18n/placeText';
 import { useAppState, useLocale } from '@/store/hooks';
 import { styles } from './DayScreen.styles';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 interface DateSelectorProps {
     day: ScheduleDay;
@@ -23,10 +24,11 @@ export default function DateSelector({ day, dayIndex, onChange }: DateSelectorPr
     const differsFromDevice = getZoneOffset(day.solarNoon, timeZone) !== getZoneOffset(day.solarNoon, deviceZone);
     const isToday = dayIndex === 0;
     const relativeDay = [t('date.today'), t('date.tomorrow')][dayIndex] ?? t('date.inDays', { count: dayIndex });
+    const dateText = formatLongDate(locale, day.date);
     const label = (
         <>
-            <AppText variant='heading' aria-live='polite' style={styles.centeredText}>
-                {formatLongDate(locale, day.date)}
+            <AppText variant='heading' style={styles.centeredText}>
+                {dateText}
             </AppText>
             <AppText variant='caption' color='secondary' style={styles.centeredText}>
                 {isToday ? relativeDay : `${relativeDay} · `}
@@ -39,6 +41,7 @@ export default function DateSelector({ day, dayIndex, onChange }: DateSelectorPr
         </>
     );
 
+    useAnnouncement(dateText);
     return (
         <View style={styles.dateSelector}>
             <View style={styles.dateRow}>

@@ -14,6 +14,7 @@ import { activatePlace, deletePlace } from '@/store/profileActions';
 import type { Place } from '@/types/model';
 import { styles } from './PlacesScreen.styles';
 import RenameForm from './RenameForm';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 interface PlaceCardProps {
     place: Place;
@@ -27,6 +28,8 @@ export default function PlaceCard({ place }: PlaceCardProps) {
     const name = formatPlaceName(locale, place);
     const cancelAction = () => setPendingAction(null);
     const [isDeleteBlocked, setIsDeleteBlocked] = useState(false);
+    const deleteQuestion = pendingAction === 'delete' && t('places.confirmDelete', { name });
+    const blockedReason = isDeleteBlocked && place.active && t('places.deleteBlocked');
 
     const requestDeletion = () => (place.active ? setIsDeleteBlocked(true) : setPendingAction('delete'));
 
@@ -36,6 +39,7 @@ export default function PlaceCard({ place }: PlaceCardProps) {
         void checkTravel(store);
     };
 
+    useAnnouncement(deleteQuestion || blockedReason);
     return (
         <Card role='group' aria-label={name} style={[styles.card, place.active && styles.activeCard]}>
             <View style={styles.block}>
@@ -52,11 +56,9 @@ export default function PlaceCard({ place }: PlaceCardProps) {
                 {pendingAction === 'rename' && (
                     <RenameForm placeId={place.id} initialName={name} onClose={cancelAction} />
                 )}
-                {pendingAction === 'delete' && (
+                {deleteQuestion && (
                     <>
-                        <AppText role='alert' aria-live='polite'>
-                            {t('places.confirmDelete', { name })}
-                        </AppText>
+                        <AppText role='alert'>{deleteQuestion}</AppText>
                         <WrapRow>
                             <Button
                                 variant='primary'
@@ -77,9 +79,9 @@ export default function PlaceCard({ place }: PlaceCardProps) {
                         {place.mode === 'gps' && <UpdateLocationButton variant='inset' />}
                     </WrapRow>
                 )}
-                {isDeleteBlocked && place.active && (
-                    <AppText variant='caption' role='alert' aria-live='polite'>
-                        {t('places.deleteBlocked')}
+                {blockedReason && (
+                    <AppText variant='caption' role='alert'>
+                        {blockedReason}
                     </AppText>
                 )}
             </View>
