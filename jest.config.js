@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = 'p-limit|p-timeout|yocto-queue|react-error-boundary';
 const DEVICE_ZONES = ['UTC', 'Pacific/Kiritimati', 'America/Santiago'];
 
@@ -39,7 +41,7 @@ function createNativeProject(platform) {
 
 module.exports = {
     testTimeout: 120_000,
-    maxWorkers: '100%',
+    maxWorkers: availableParallelism(),
     projects: [
         ...DEVICE_ZONES.map((timeZone) => createNodeProject(`core ${timeZone}`, 'core', timeZone)),
         createNodeProject('store', 'store', 'Asia/Kathmandu'),

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/lib/chromium';
 
@@ -6,7 +7,7 @@ const port = Number(process.env.TEST_PORT ?? 8137);
 export default defineConfig({
     testDir: 'test/browser',
     fullyParallel: true,
-    workers: '100%',
+    workers: availableParallelism(),
     timeout: 90_000,
     expect: { timeout: 15_000 },
     reporter: 'list',

@@ -1,8 +1,10 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const appConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
+config.maxWorkers = availableParallelism();
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 

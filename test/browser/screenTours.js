@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { i18n } from '../../src/i18n/translations';
 import { LONGYEARBYEN, MAYAPUR, MOSCOW, REYKJAVIK, VRINDAVAN } from '../support/places';
-import { getButton, getCard, getField, getText, launchApp, openTab, setClock, setPhoneState } from './app';
+import { getButton, getCard, getField, getText, launchApp, openTab, setPhoneState } from './app';
 
 // A tour navigates through screens and calls `inspect(name)` on each state that it reaches.
 
@@ -80,9 +80,12 @@ async function tourEdgeCases(page, language, inspect) {
         phone: { language },
     });
     await inspect('day-mahadvadashi');
-    await launchApp(page, { places: [LONGYEARBYEN], phone: { language, notificationPermission: 'blocked' } });
-    await setClock(page, '2027-01-08T09:00:00Z');
-    await expect(getText(page, t('day.polarNight'))).toBeVisible();
+    await launchApp(page, {
+        now: '2027-01-08T09:00:00Z',
+        places: [LONGYEARBYEN],
+        phone: { language, notificationPermission: 'blocked' },
+    });
+    await expect(getText(page, t('day.noSunrise'))).toBeVisible();
     await inspect('day-polar');
     await openTab(page, t('tab.Calendar'));
     await page.getByRole('radio', { name: t('calendar.filter.fast') }).click();
