@@ -1,5 +1,3 @@
-import pLimit from 'p-limit';
-import pTimeout from 'p-timeout';
 import { isAlertExpired } from '@/core/alerts/isAlertExpired';
 import { planAlerts, type PlannedAlert } from '@/core/alerts/planAlerts';
 import type { CurrentSchedule } from '@/core/schedule';
@@ -16,18 +14,6 @@ const DELIVERY_GRACE_MS = MINUTE_MS;
 
 /** Android deletes the pending alert when its replacement arrives after the fire time. */
 const IMMINENT_MS = 10 * SECOND_MS;
-
-const RUN_TIMEOUT_MS = 30 * SECOND_MS;
-
-const runExclusively = pLimit(1);
-
-/**
- * Serializes runs, because the background task can share a process with the foreground app.
- * The timeout releases the lock if a native call never settles.
- */
-export function runWithQueueLock<Result>(run: () => Promise<Result>): Promise<Result> {
-    return runExclusively(() => pTimeout(run(), { milliseconds: RUN_TIMEOUT_MS }));
-}
 
 interface ApplyOptions {
     /** Whether to cancel pending alerts that are not in the plan. */

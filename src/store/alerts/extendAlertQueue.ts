@@ -4,7 +4,8 @@ import type { Services } from '@/services/types';
 import { PROFILE_KEY } from '../persistence/profile';
 import { parseProfile } from '../persistence/profileFormat';
 import { selectActivePlace } from '../state';
-import { applyAlertPlan, runWithQueueLock } from './deviceQueue';
+import { applyAlertPlan } from './deviceQueue';
+import { runWithQueueLock } from './runWithQueueLock';
 
 /** The background task. It only adds and replaces alerts, never writes the profile, and reads no location. */
 export function extendAlertQueue(services: Services): Promise<void> {

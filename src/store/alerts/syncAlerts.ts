@@ -3,7 +3,8 @@ import type { AlertChannel } from '@/services/types';
 import type { AppStore } from '../appStore';
 import { saveAlertRecords } from '../persistence/records';
 import { selectLanguage, type QueueStatus } from '../state';
-import { applyAlertPlan, runWithQueueLock } from './deviceQueue';
+import { applyAlertPlan } from './deviceQueue';
+import { runWithQueueLock } from './runWithQueueLock';
 
 const EMPTY_QUEUE: QueueStatus = { queueUntil: null, failedCount: 0, hasSyncError: false };
 
