@@ -41,7 +41,10 @@ export function listZoneCandidates(coordinates: Coordinates, now: Instant): stri
 }
 
 /** Returns the candidate whose clocks agree with the device, else the nearest candidate, else `deviceZone`. */
-export function resolveZone(coordinates: Coordinates, deviceZone: string, now: Instant): string {
-    const candidates = listZoneCandidates(coordinates, now);
+export function selectZone(candidates: string[], deviceZone: string, now: Instant): string {
     return candidates.find((zone) => haveEqualOffsets(zone, deviceZone, now)) ?? candidates[0] ?? deviceZone;
+}
+
+export function resolveZone(coordinates: Coordinates, deviceZone: string, now: Instant): string {
+    return selectZone(listZoneCandidates(coordinates, now), deviceZone, now);
 }

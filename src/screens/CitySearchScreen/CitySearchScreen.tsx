@@ -6,7 +6,7 @@ import Screen from '@/components/Screen/Screen';
 import ScreenHeader from '@/components/ScreenHeader/ScreenHeader';
 import ScrollBody from '@/components/ScrollBody/ScrollBody';
 import TextField from '@/components/TextField/TextField';
-import { listZoneCandidates } from '@/core/places/zoneLookup';
+import { listZoneCandidates, selectZone } from '@/core/places/zoneLookup';
 import { formatTime } from '@/i18n/dateText';
 import { formatZone } from '@/i18n/placeText';
 import { useCompletePlaceSetup } from '@/routes/useCompletePlaceSetup';
@@ -32,7 +32,7 @@ export default function CitySearchScreen() {
         if (zones.length > 1) {
             setZoneChoice({ city, zones });
         } else {
-            saveCity(city, zones[0] ?? store.getState().device.timeZone);
+            saveCity(city, selectZone(zones, store.getState().device.timeZone, now));
         }
     };
 

@@ -10,7 +10,7 @@ import TextField from '@/components/TextField/TextField';
 import ZoneRow from '@/components/ZoneRow/ZoneRow';
 import { MAX_DEGREES, parseCoordinate } from '@/core/places/coordinates';
 import type { PlaceFormValues } from '@/core/places/placeForm';
-import { listZoneCandidates, resolveZone } from '@/core/places/zoneLookup';
+import { listZoneCandidates, selectZone } from '@/core/places/zoneLookup';
 import type { RootScreenProps } from '@/routes/types';
 import { useCompletePlaceSetup } from '@/routes/useCompletePlaceSetup';
 import { useAppState, useAppStore, useLocale } from '@/store/hooks';
@@ -41,8 +41,8 @@ export default function ManualEntryScreen({ route }: RootScreenProps<'ManualEntr
         }
         const coordinates = { latitude, longitude };
         const now = store.services.clock.getNow();
-        const isNearBorder = listZoneCandidates(coordinates, now).length > 1;
-        return { coordinates, isNearBorder, timeZone: resolveZone(coordinates, deviceZone, now) };
+        const zones = listZoneCandidates(coordinates, now);
+        return { coordinates, isNearBorder: zones.length > 1, timeZone: selectZone(zones, deviceZone, now) };
     }, [effectiveValues.latitude, effectiveValues.longitude, deviceZone, store]);
 
     const chosenZone = route.params?.timeZone;
