@@ -49,6 +49,11 @@ function listObsoleteAlerts({ clock }: Services, pending: PlannedAlert[], plan: 
     return pending.filter((alert) => !plan.some(({ id }) => id === alert.id) && !awaitsDelivery(alert));
 }
 
+/** Never rejects: verifyQueue reports any alert that remains. */
+async function cancelAlerts({ alertScheduler }: Services, alerts: PlannedAlert[]): Promise<void> {
+    await Promise.allSettled(alerts.map(({ id }) => alertScheduler.cancel(id)));
+}
+
 /** Derives the status and the stored records from the device's own list. */
 async function verifyQueue(services: Services, plan: PlannedAlert[], rejected: PlannedAlert[]): Promise<QueueStatus> {
     const pending = await services.alertScheduler.listPending();
@@ -78,10 +83,7 @@ export async function applyAlertPlan(
     const pending = await alertScheduler.listPending().catch(() => []);
     const plan = buildAlertPlan(services, schedule, settings, pending);
     if (options.cancelsObsolete) {
-        // verifyQueue reports any alert that remains.
-        await Promise.allSettled(
-            listObsoleteAlerts(services, pending, plan).map(({ id }) => alertScheduler.cancel(id)),
-        );
+        await cancelAlerts(services, listObsoleteAlerts(services, pending, plan));
     }
 
     // Additions go first. If the process is killed among them, the previous final alerts still ask to open the app.
@@ -97,9 +99,11 @@ export async function applyAlertPlan(
             await alertScheduler.schedule(alert).catch(() => rejected.push(alert));
         }
     }
-    // A rejected addition can leave the same id queued with the previous place's time.
-    const staleIds = rejected.filter((alert) => additions.includes(alert)).map(({ id }) => id);
-    await Promise.allSettled(options.cancelsObsolete ? staleIds.map((id) => alertScheduler.cancel(id)) : []);
+    if (options.cancelsObsolete) {
+        // A rejected addition can leave the same id queued with the previous place's time.
+        const rejectedAdditions = rejected.filter((alert) => additions.includes(alert));
+        await cancelAlerts(services, rejectedAdditions);
+    }
     // Housekeeping only: the next run repeats it.
     await alertScheduler.dismissDelivered((alert) => isAlertExpired(alert, clock.getNow())).catch(() => undefined);
     return verifyQueue(services, plan, rejected);
